@@ -4,6 +4,7 @@ import type { DisplayText } from './clockFormat';
 export const DIGIT_HEIGHT_EM = 0.7;
 export const ASCENT_EM = 1;
 export const DESCENT_EM = 0.2;
+export const LINE_HEIGHT_EM = ASCENT_EM + DESCENT_EM;
 export const SUFFIX_SCALE = 0.45;
 
 const TABULAR_DIGIT_WIDTH_EM = 0.507;
@@ -29,7 +30,7 @@ function getTextWidthEm(text: string): number {
   );
 }
 
-export function getDisplayWidthEm({ digits, suffix }: DisplayText): number {
+function getDisplayWidthEm({ digits, suffix }: DisplayText): number {
   return getTextWidthEm(digits) + getTextWidthEm(suffix) * SUFFIX_SCALE;
 }
 

@@ -7,6 +7,7 @@ export const MAX_TEXT_SCALE = 2;
 const MIN_STACKED_SIZE: Size = { width: 296, height: 520 };
 const MIN_SIDE_BY_SIDE_SIZE: Size = { width: 680, height: 340 };
 const TABLET_MIN_SIDE = 600;
+const TABLET_TEXT_SCALE = 1.2;
 
 export type Density = 'compact' | 'regular' | 'large';
 
@@ -27,7 +28,8 @@ export function getLayout(safeSize: Size, fontScale: number): Layout {
   const isSideBySide = isTablet || safeSize.width > safeSize.height;
   const minSize = isSideBySide ? MIN_SIDE_BY_SIDE_SIZE : MIN_STACKED_SIZE;
   const availableScale = Math.min(safeSize.width / minSize.width, safeSize.height / minSize.height);
-  const textScale = Math.min(fontScale, clamp(availableScale, 1, MAX_TEXT_SCALE));
+  const preferredScale = isTablet ? fontScale * TABLET_TEXT_SCALE : fontScale;
+  const textScale = Math.min(preferredScale, clamp(availableScale, 1, MAX_TEXT_SCALE));
   const isShort = safeSize.height < (isSideBySide ? 500 : 700);
   const density = isTablet ? 'large' : isShort ? 'compact' : 'regular';
   return { isSideBySide, density, textScale };
