@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { type ClockSample, getClockChangeMs } from '@/src/lib/clockChange';
+import { LINE_HEIGHT_EM } from '@/src/lib/digitMetrics';
+import { formatRemaining } from '@/src/lib/durationFormat';
+import { DIGIT_STYLE } from '@/src/theme/typography';
+
+/** Longer than one display refresh, in which the JS thread corrects zeroAtEpochMs. */
+const CLOCK_CHANGE_HOLD_MS = 200;
+/** A text input scrolls when its text fills it, so it is wider than the digits. */
+const WIDTH_FACTOR = 1.2;
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+interface TimecodeDigitsProps {
+  zeroAtEpochMs: number;
+  width: number;
+  fontSize: number;
+  color: string;
+  testID: string;
+}
+
+/**
+ * A live timecode, updated every frame on the UI thread without a React render. It is a TextInput
+ * because that is the only core component whose text is a prop.
+ */
+export function TimecodeDigits({
+  zeroAtEpochMs,
+  width,
+  fontSize,
+  color,
+  testID,
+}: TimecodeDigitsProps): ReactElement {
+  const [initialText] = useState(() => formatRemaining(zeroAtEpochMs - Date.now(), 'timecode'));
+  const text = useSharedValue(initialText);
+  const previousSample = useSharedValue<ClockSample | null>(null);
+  const holdUntilMs = useSharedValue(0);
+
+  useFrameCallback(({ timestamp }) => {
+    const sample = { epochMs: Date.now(), monotonicMs: timestamp };
+    if (getClockChangeMs(previousSample.get() ?? sample, sample, true) !== 0) {
+      holdUntilMs.set(timestamp + CLOCK_CHANGE_HOLD_MS);
+    }
+    previousSample.set(sample);
+    if (timestamp >= holdUntilMs.get())
+      text.set(formatRemaining(zeroAtEpochMs - sample.epochMs, 'timecode'));
+  });
+
+  // Without defaultValue, a React commit restores the native view's earlier text.
+  const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
+  const height = Math.ceil(fontSize * LINE_HEIGHT_EM);
+
+  return (
+    <View testID={testID} style={[styles.container, { width, height }]}>
+      <AnimatedTextInput
+        editable={false}
+        allowFontScaling={false}
+        underlineColorAndroid="transparent"
+        animatedProps={animatedProps}
+        style={[
+          DIGIT_STYLE,
+          styles.input,
+          { width: width * WIDTH_FACTOR, height, fontSize, color },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', pointerEvents: 'none' },
+  input: { padding: 0, textAlign: 'center' },
+});
