@@ -1,0 +1,89 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '@/src/components/common/AppText';
+import { Card } from '@/src/components/common/Card';
+import { FullscreenButton } from '@/src/components/common/FullscreenButton';
+import { SecondsRing } from '@/src/components/common/SecondsRing';
+import { StateChip } from '@/src/components/common/StateChip';
+import { TimerDisplay } from '@/src/components/common/TimerDisplay';
+import type { SwipeTrack } from '@/src/context/PagerContext';
+import { useAccent, useAppState } from '@/src/context/RuntimeContext';
+import { SnapshotProvider } from '@/src/context/SnapshotContext';
+import { useOpenFullscreen } from '@/src/hooks/useAppNavigation';
+import { useRunCardSwipe } from '@/src/hooks/useRunCardSwipe';
+import { formatClockTime } from '@/src/lib/clockFormat';
+import { RUN_STATE_NAMES } from '@/src/lib/reading';
+import type { Records, RunTimerId } from '@/src/lib/records';
+import { RUN_SOURCES } from '@/src/lib/timerSource';
+import { COLORS } from '@/src/theme/colors';
+
+function getFooterText({ runTimers, settings }: Records, id: RunTimerId): string {
+  const { startedAtEpochMs } = runTimers[id];
+  return startedAtEpochMs === null
+    ? `Swipe for ${runTimers[id === 'A' ? 'B' : 'A'].label}`
+    : `Running since ${formatClockTime(startedAtEpochMs, settings.clockFormat)}`;
+}
+
+export function RunTimerCard({
+  id,
+  cardTrack,
+}: {
+  id: RunTimerId;
+  cardTrack: SwipeTrack;
+}): ReactElement {
+  const source = RUN_SOURCES[id];
+  const accent = useAccent();
+  const { label, state } = useAppState(({ runTimers }) => runTimers[id]);
+  const footerText = useAppState((records) => getFooterText(records, id));
+  const swipe = useRunCardSwipe(id, cardTrack);
+  const openFullscreen = useOpenFullscreen(source);
+  const sources = useMemo(() => [source], [source]);
+
+  return (
+    <GestureDetector gesture={swipe}>
+      <Card collapsable={false} style={styles.card}>
+        <View style={styles.row}>
+          <AppText variant="label" color={accent.color} numberOfLines={1} style={styles.text}>
+            {label}
+          </AppText>
+          <StateChip
+            title={RUN_STATE_NAMES[state]}
+            color={state === 'running' ? accent.color : undefined}
+          />
+        </View>
+        <SnapshotProvider sources={sources} showsTenths>
+          <SecondsRing source={source}>
+            {(digitsBox) => (
+              <TimerDisplay
+                source={source}
+                box={digitsBox}
+                testID={`run-display-${id}`}
+                pressHint="Opens fullscreen"
+                onPress={openFullscreen}
+              />
+            )}
+          </SecondsRing>
+        </SnapshotProvider>
+        <View style={styles.row}>
+          <AppText
+            variant="caption"
+            color={COLORS.secondaryText}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {footerText}
+          </AppText>
+          <FullscreenButton onPress={openFullscreen} />
+        </View>
+      </Card>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  text: { flex: 1 },
+});
