@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/registerApp';
+import { deviceServices } from '@/src/services/deviceServices';
+
+registerApp(deviceServices);
