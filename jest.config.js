@@ -10,9 +10,14 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{app,src}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // As in Metro, the sheet loads from its source and its worklets pass through Babel.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/jest/setupPlatform.ts'],
-    moduleNameMapper,
+    moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     modulePathIgnorePatterns,
   };
 }
