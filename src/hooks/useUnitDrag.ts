@@ -69,8 +69,7 @@ export function useUnitDrag(unit: Unit): UnitDrag {
       .onUpdate(({ absoluteX, absoluteY }) => {
         reportPosition(absoluteX, absoluteY);
       })
-      .onEnd(({ absoluteX, absoluteY }, isSuccess) => {
-        if (isSuccess) reportPosition(absoluteX, absoluteY);
+      .onEnd(() => {
         scheduleOnRN(endUnitEdit, unit);
         scheduleOnRN(setIsClearing, false);
       });
