@@ -32,7 +32,7 @@ it.each([
 
 it('restores the last page and the last card', async () => {
   const { storage } = await renderApp();
-  await activate('button', /^Run B/);
+  await activate('button', /Run B/);
   await relaunchApp(storage);
   expect(screen.getByRole('timer')).toHaveAccessibleName(/^Run B/);
 });
@@ -63,6 +63,13 @@ it('shows the current value as soon as a page is selected', async () => {
   await advanceTime(5000);
   await activate('tab', 'Countdown');
   expect(getElement('countdown-display')).toHaveTextContent('00:00:55');
+});
+
+it('shows a change of the device clock within 100 ms', async () => {
+  await renderApp();
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await advanceTime(100);
+  expect(getElement('clock-display')).toHaveTextContent('15:05:37');
 });
 
 it('shows the three timers live under the clock', async () => {

@@ -76,6 +76,11 @@ it('shows the other timer live in its tab', async () => {
   expect(screen.getByRole('tab', { name: /Run B/ })).toHaveTextContent('Run B00:00:03');
 });
 
+it("gives screen readers the state of a tab's timer", async () => {
+  await renderApp({ ...RUN_PAGE, B: createRunningTimer('B', 0) });
+  expect(screen.getByRole('tab', { name: /Run B/ })).toHaveProp('accessibilityHint', 'Running');
+});
+
 it('selects a card from its tab', async () => {
   await renderApp(RUN_PAGE);
   await activate('tab', /Run B/);

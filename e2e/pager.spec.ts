@@ -59,7 +59,7 @@ test('a page dot opens its page', async ({ app }) => {
 
 test('the summary opens the timer that was tapped', async ({ app }) => {
   await app.launch();
-  await app.tapAndAnimate(app.getControl('button', /^Run B/));
+  await app.tapAndAnimate(app.getControl('button', /Run B$/));
   await expect(app.locate('run-display-B')).toBeInViewport({ ratio: 1 });
 });
 

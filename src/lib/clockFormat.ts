@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import type { ClockFormat } from './records';
 
@@ -11,8 +12,8 @@ export interface DisplayText {
 
 export function formatClockParts(epochMs: number, clockFormat: ClockFormat): DisplayText {
   return clockFormat === '24h'
-    ? { digits: format(epochMs, 'HH:mm:ss'), suffix: '' }
-    : { digits: format(epochMs, 'h:mm:ss'), suffix: format(epochMs, ' a') };
+    ? { digits: lightFormat(epochMs, 'HH:mm:ss'), suffix: '' }
+    : { digits: lightFormat(epochMs, 'h:mm:ss'), suffix: lightFormat(epochMs, ' a') };
 }
 
 export function formatClockTime(epochMs: number, clockFormat: ClockFormat): string {
@@ -21,7 +22,7 @@ export function formatClockTime(epochMs: number, clockFormat: ClockFormat): stri
 }
 
 export function formatClockMinute(epochMs: number, clockFormat: ClockFormat): string {
-  return format(epochMs, clockFormat === '24h' ? 'HH:mm' : 'h:mm a');
+  return lightFormat(epochMs, clockFormat === '24h' ? 'HH:mm' : 'h:mm a');
 }
 
 export function formatDate(epochMs: number): string {

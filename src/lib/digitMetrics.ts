@@ -3,8 +3,7 @@ import type { DisplayText } from './clockFormat';
 
 export const DIGIT_HEIGHT_EM = 0.7;
 export const ASCENT_EM = 1;
-export const DESCENT_EM = 0.2;
-export const LINE_HEIGHT_EM = ASCENT_EM + DESCENT_EM;
+export const LINE_HEIGHT_EM = 1.2;
 export const SUFFIX_SCALE = 0.45;
 
 const TABULAR_DIGIT_WIDTH_EM = 0.507;
@@ -30,7 +29,7 @@ function getTextWidthEm(text: string): number {
   );
 }
 
-function getDisplayWidthEm({ digits, suffix }: DisplayText): number {
+export function getDisplayWidthEm({ digits, suffix }: DisplayText): number {
   return getTextWidthEm(digits) + getTextWidthEm(suffix) * SUFFIX_SCALE;
 }
 

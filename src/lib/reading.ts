@@ -14,7 +14,7 @@ import {
   formatSpokenDuration,
   formatTenths,
 } from './durationFormat';
-import type { Countdown, CountdownFormat, Records, RunTimer } from './records';
+import type { Countdown, CountdownFormat, Records } from './records';
 import { getElapsedMs } from './runTimer';
 import { getRunTimerId, type TimerSource } from './timerSource';
 
@@ -25,12 +25,7 @@ export interface Snapshot extends Records {
 
 export type Tone = 'normal' | 'inactive' | 'warning' | 'overtime';
 
-export const RUN_STATE_NAMES: Record<RunTimer['state'], string> = {
-  stopped: 'Stopped',
-  running: 'Running',
-};
-
-export const COUNTDOWN_STATUS_NAMES: Record<CountdownStatus, string> = {
+const COUNTDOWN_STATUS_NAMES: Record<CountdownStatus, string> = {
   notSet: 'Not set',
   ready: 'Ready',
   running: 'Running',
@@ -81,19 +76,21 @@ export function getTone({ countdown, nowEpochMs }: Snapshot, source: TimerSource
   return isInLastMinute(countdown, nowEpochMs) ? 'warning' : 'normal';
 }
 
+export function getStateName(records: Records, source: Exclude<TimerSource, 'tod'>): string {
+  if (source === 'countdown') return COUNTDOWN_STATUS_NAMES[getCountdownStatus(records.countdown)];
+  return records.runTimers[getRunTimerId(source)].state === 'running' ? 'Running' : 'Stopped';
+}
+
 /** Returns the source's name, value and state for screen readers. */
 export function getSpokenText(snapshot: Snapshot, source: TimerSource): string {
   const { settings, runTimers, countdown, nowEpochMs } = snapshot;
   const name = getSourceName(snapshot, source);
   if (source === 'tod') return `${name}, ${formatClockTime(nowEpochMs, settings.clockFormat)}`;
-  if (source === 'countdown') {
-    const value = formatSpokenDuration(
-      Math.abs(roundUpToSecond(getRemainingMs(countdown, nowEpochMs))),
-    );
-    return `${name}, ${value}, ${COUNTDOWN_STATUS_NAMES[getCountdownStatus(countdown)]}`;
-  }
-  const timer = runTimers[getRunTimerId(source)];
-  return `${name}, ${formatSpokenDuration(getElapsedMs(timer, nowEpochMs))}, ${RUN_STATE_NAMES[timer.state]}`;
+  const valueMs =
+    source === 'countdown'
+      ? Math.abs(roundUpToSecond(getRemainingMs(countdown, nowEpochMs)))
+      : getElapsedMs(runTimers[getRunTimerId(source)], nowEpochMs);
+  return `${name}, ${formatSpokenDuration(valueMs)}, ${getStateName(snapshot, source)}`;
 }
 
 /** Returns the source's name, followed by its state when it holds a value and is not counting. */

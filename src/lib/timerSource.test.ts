@@ -1,6 +1,6 @@
 import { createLiveCountdown, createRecords, createRunningTimer, NOW } from '@/test/records';
 
-import { getRefreshDelayMs } from './timerSource';
+import { getNextBoundaryEpochMs } from './timerSource';
 
 const records = createRecords({
   A: { ...createRunningTimer('A', 930), accumulatedMs: 40 },
@@ -8,17 +8,17 @@ const records = createRecords({
 });
 
 it('aligns tenths to the timer, its accumulated time included', () => {
-  expect(getRefreshDelayMs(records, ['runA'], 100, NOW + 50)).toBe(80);
+  expect(getNextBoundaryEpochMs(records, ['runA'], 100, NOW + 50)).toBe(NOW + 130);
 });
 
-it('waits for the earliest boundary of several sources', () => {
-  expect(getRefreshDelayMs(records, ['tod', 'runA', 'countdown'], 1000, NOW)).toBe(20);
+it('returns the earliest boundary of several sources', () => {
+  expect(getNextBoundaryEpochMs(records, ['tod', 'runA', 'countdown'], 1000, NOW)).toBe(NOW + 20);
 });
 
-it('waits at most 100 ms', () => {
-  expect(getRefreshDelayMs(records, ['tod'], 1000, NOW)).toBe(100);
+it('returns the following boundary when now lies on one', () => {
+  expect(getNextBoundaryEpochMs(records, ['tod'], 1000, NOW)).toBe(NOW + 1000);
 });
 
-it('does not refresh a stopped timer', () => {
-  expect(getRefreshDelayMs(records, ['runB'], 100, NOW)).toBeNull();
+it('has no boundary for a stopped timer', () => {
+  expect(getNextBoundaryEpochMs(records, ['runB'], 100, NOW)).toBe(Infinity);
 });

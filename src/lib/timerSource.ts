@@ -1,6 +1,5 @@
 /** Treats the clock and the three timers alike: which of them count, and when they next change. */
 import { isCountdownLive } from './countdownStatus';
-import { TENTH_MS } from './duration';
 import { modulo } from './math';
 import type { Records, RunTimer, RunTimerId } from './records';
 
@@ -41,18 +40,18 @@ export function isAnyTimerCounting(records: Records): boolean {
 }
 
 /**
- * Returns the delay before refreshing displays of `sources` that change every resolutionMs: to the
- * earliest of their boundaries, and at most 100 ms. Returns null when none of them is counting.
+ * Returns the next instant at which one of `sources` passes a multiple of resolutionMs, or Infinity
+ * when none of them is counting.
  */
-export function getRefreshDelayMs(
+export function getNextBoundaryEpochMs(
   records: Records,
   sources: readonly TimerSource[],
   resolutionMs: number,
   nowEpochMs: number,
-): number | null {
+): number {
   const delaysMs = sources
     .map((source) => getOriginEpochMs(records, source))
     .filter((originEpochMs) => originEpochMs !== null)
     .map((originEpochMs) => resolutionMs - modulo(nowEpochMs - originEpochMs, resolutionMs));
-  return delaysMs.length === 0 ? null : Math.min(TENTH_MS, ...delaysMs);
+  return nowEpochMs + Math.min(...delaysMs);
 }

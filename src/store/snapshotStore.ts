@@ -2,9 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Snapshot } from '@/src/lib/reading';
 import type { Records } from '@/src/lib/records';
-import { getRefreshDelayMs, type TimerSource } from '@/src/lib/timerSource';
+import { getNextBoundaryEpochMs, type TimerSource } from '@/src/lib/timerSource';
 
 import type { Runtime } from './runtime';
+
+/** The clock is read at least this often, so that a change of the device clock shows promptly. */
+const POLL_INTERVAL_MS = 100;
 
 export type SnapshotStore = StoreApi<Snapshot>;
 
@@ -28,15 +31,27 @@ export function startSnapshotRefresh(
   resolutionMs: number,
 ): () => void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
+  let boundaryEpochMs = Infinity;
+
+  function schedulePoll(nowEpochMs: number): void {
+    clearTimeout(timeout);
+    if (boundaryEpochMs === Infinity) return;
+    timeout = setTimeout(poll, Math.min(boundaryEpochMs - nowEpochMs, POLL_INTERVAL_MS));
+  }
+
+  function poll(): void {
+    const nowEpochMs = runtime.syncClock();
+    if (nowEpochMs >= boundaryEpochMs) refresh();
+    else schedulePoll(nowEpochMs);
+  }
 
   function refresh(): void {
     const nowEpochMs = runtime.syncClock();
     const state = runtime.store.getState();
+    const activeSources = state.appStatus === 'background' ? [] : sources;
+    boundaryEpochMs = getNextBoundaryEpochMs(state, activeSources, resolutionMs, nowEpochMs);
+    schedulePoll(nowEpochMs);
     snapshotStore.setState(createSnapshot(state, nowEpochMs), true);
-    clearTimeout(timeout);
-    if (state.appStatus === 'background') return;
-    const delayMs = getRefreshDelayMs(state, sources, resolutionMs, nowEpochMs);
-    if (delayMs !== null) timeout = setTimeout(refresh, delayMs);
   }
 
   refresh();

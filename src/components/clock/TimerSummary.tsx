@@ -5,12 +5,17 @@ import { Card } from '@/src/components/common/Card';
 import { Statistic, StatisticsRow } from '@/src/components/common/StatisticsRow';
 import { TapTarget } from '@/src/components/common/TapTarget';
 import { useLayout } from '@/src/context/LayoutContext';
-import { useAccent, useActions } from '@/src/context/RuntimeContext';
+import { useAccent, useActions, useAppState } from '@/src/context/RuntimeContext';
 import { useSnapshot } from '@/src/context/SnapshotContext';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import type { Density } from '@/src/lib/layout';
-import { getSourceName, getSpokenText, getSummaryText, getTone } from '@/src/lib/reading';
-import { getRunTimerId, isSourceCounting, TIMER_SOURCES } from '@/src/lib/timerSource';
+import { getSourceName, getStateName, getSummaryText, getTone } from '@/src/lib/reading';
+import {
+  getRunTimerId,
+  isSourceCounting,
+  TIMER_SOURCES,
+  type TimerSource,
+} from '@/src/lib/timerSource';
 import { TONE_COLORS } from '@/src/theme/colors';
 
 const COLUMN_FONT_SIZES: Record<Density, number> = { compact: 28, regular: 40, large: 60 };
@@ -22,25 +27,17 @@ export function TimerSummary(): ReactElement {
     <Card style={isSideBySide ? styles.column : styles.row}>
       <StatisticsRow isVertical={isSideBySide}>
         {TIMER_SOURCES.map((source) => (
-          <SummaryItem key={source} source={source} />
+          <SummaryButton key={source} source={source} />
         ))}
       </StatisticsRow>
     </Card>
   );
 }
 
-function SummaryItem({ source }: { source: (typeof TIMER_SOURCES)[number] }): ReactElement {
-  const accent = useAccent();
+function SummaryButton({ source }: { source: (typeof TIMER_SOURCES)[number] }): ReactElement {
   const actions = useActions();
-  const { isSideBySide, density } = useLayout();
   const navigation = useAppNavigation();
-  const { name, value, spokenText, tone, isCounting } = useSnapshot((snapshot) => ({
-    name: getSourceName(snapshot, source),
-    value: getSummaryText(snapshot, source),
-    spokenText: getSpokenText(snapshot, source),
-    tone: getTone(snapshot, source),
-    isCounting: isSourceCounting(snapshot, source),
-  }));
+  const stateName = useAppState((state) => getStateName(state, source));
 
   function openPage(): void {
     if (source !== 'countdown') actions.setSetting('lastRunTab', getRunTimerId(source));
@@ -48,20 +45,35 @@ function SummaryItem({ source }: { source: (typeof TIMER_SOURCES)[number] }): Re
   }
 
   return (
-    <TapTarget aria-label={spokenText} onPress={openPage} style={styles.item}>
-      <Statistic
-        value={value}
-        caption={name}
-        maxFontSize={isSideBySide ? COLUMN_FONT_SIZES[density] : undefined}
-        valueColor={TONE_COLORS[tone === 'normal' && !isCounting ? 'inactive' : tone]}
-        dotColor={isCounting ? accent.color : undefined}
-      />
+    <TapTarget accessibilityHint={stateName} onPress={openPage} style={styles.button}>
+      <SummaryStatistic source={source} />
     </TapTarget>
+  );
+}
+
+function SummaryStatistic({ source }: { source: TimerSource }): ReactElement {
+  const accent = useAccent();
+  const { isSideBySide, density } = useLayout();
+  const { name, value, tone, isCounting } = useSnapshot((snapshot) => ({
+    name: getSourceName(snapshot, source),
+    value: getSummaryText(snapshot, source),
+    tone: getTone(snapshot, source),
+    isCounting: isSourceCounting(snapshot, source),
+  }));
+
+  return (
+    <Statistic
+      value={value}
+      caption={name}
+      maxFontSize={isSideBySide ? COLUMN_FONT_SIZES[density] : undefined}
+      valueColor={TONE_COLORS[tone === 'normal' && !isCounting ? 'inactive' : tone]}
+      dotColor={isCounting ? accent.color : undefined}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 2 },
   column: { flex: 1, paddingVertical: 0 },
-  item: { justifyContent: 'center' },
+  button: { justifyContent: 'center' },
 });

@@ -7,20 +7,20 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { type ClockSample, getClockChangeMs } from '@/src/lib/clockChange';
-import { LINE_HEIGHT_EM } from '@/src/lib/digitMetrics';
+import type { Size } from '@/src/lib/digitMetrics';
 import { formatRemaining } from '@/src/lib/durationFormat';
 import { DIGIT_STYLE } from '@/src/theme/typography';
 
 /** Longer than one display refresh, in which the JS thread corrects zeroAtEpochMs. */
 const CLOCK_CHANGE_HOLD_MS = 200;
-/** A text input scrolls when its text fills it, so it is wider than the digits. */
-const WIDTH_FACTOR = 1.2;
+/** The input is wider than the digits, because the "+" appears a frame before React resizes it. */
+const WIDTH_FACTOR = 1.25;
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 interface TimecodeDigitsProps {
   zeroAtEpochMs: number;
-  width: number;
+  size: Size;
   fontSize: number;
   color: string;
   testID: string;
@@ -32,7 +32,7 @@ interface TimecodeDigitsProps {
  */
 export function TimecodeDigits({
   zeroAtEpochMs,
-  width,
+  size,
   fontSize,
   color,
   testID,
@@ -54,10 +54,9 @@ export function TimecodeDigits({
 
   // Without defaultValue, a React commit restores the native view's earlier text.
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
-  const height = Math.ceil(fontSize * LINE_HEIGHT_EM);
 
   return (
-    <View testID={testID} style={[styles.container, { width, height }]}>
+    <View testID={testID} style={[styles.container, size]}>
       <AnimatedTextInput
         editable={false}
         allowFontScaling={false}
@@ -66,7 +65,7 @@ export function TimecodeDigits({
         style={[
           DIGIT_STYLE,
           styles.input,
-          { width: width * WIDTH_FACTOR, height, fontSize, color },
+          { width: size.width * WIDTH_FACTOR, height: size.height, fontSize, color },
         ]}
       />
     </View>
@@ -74,6 +73,6 @@ export function TimecodeDigits({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', pointerEvents: 'none' },
+  container: { alignItems: 'center' },
   input: { padding: 0, textAlign: 'center' },
 });

@@ -10,10 +10,10 @@ import { useAccent, useAppState } from '@/src/context/RuntimeContext';
 import { useSnapshot } from '@/src/context/SnapshotContext';
 import { useOpenFullscreen } from '@/src/hooks/useAppNavigation';
 import { getCountdownEnd } from '@/src/lib/countdownEnd';
-import { getCountdownStatus } from '@/src/lib/countdownStatus';
+import { isCountdownLive } from '@/src/lib/countdownStatus';
 import { MINUTE_MS } from '@/src/lib/duration';
 import { formatDuration } from '@/src/lib/durationFormat';
-import { COUNTDOWN_STATUS_NAMES, getTone } from '@/src/lib/reading';
+import { getStateName, getTone } from '@/src/lib/reading';
 import { applyOpacity, COLORS, TONE_COLORS } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/src/theme/sizes';
 
@@ -26,18 +26,18 @@ export function CountdownCard(): ReactElement {
   const accent = useAccent();
   const { density, gap } = useLayout();
   const openFullscreen = useOpenFullscreen('countdown');
-  const status = useAppState(({ countdown }) => getCountdownStatus(countdown));
+  const stateName = useAppState((records) => getStateName(records, 'countdown'));
+  const isLive = useAppState(({ countdown }) => isCountdownLive(countdown));
   const tone = useSnapshot((snapshot) => getTone(snapshot, 'countdown'));
   const alertColor = tone === 'warning' || tone === 'overtime' ? TONE_COLORS[tone] : undefined;
   const stateColor = alertColor ?? accent.color;
-  const isLive = status === 'running' || status === 'overtime';
   const isCompact = density === 'compact';
   const formatButton = <FormatButton color={stateColor} />;
 
   return (
     <Card style={[styles.card, tone === 'overtime' && styles.overtimeCard]}>
       <View style={styles.row}>
-        <StateChip title={COUNTDOWN_STATUS_NAMES[status]} color={isLive ? stateColor : undefined} />
+        <StateChip title={stateName} color={isLive ? stateColor : undefined} />
         <FullscreenButton onPress={openFullscreen} />
       </View>
       <CountdownDigits caption={isCompact ? null : formatButton} onPress={openFullscreen} />

@@ -4,11 +4,11 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { AppText } from '@/src/components/common/AppText';
 import { Icon } from '@/src/components/common/Icon';
+import { SummaryText } from '@/src/components/common/SummaryText';
 import { TapTarget } from '@/src/components/common/TapTarget';
 import { useLayout } from '@/src/context/LayoutContext';
 import { useActions } from '@/src/context/RuntimeContext';
-import { SnapshotProvider, useSnapshot } from '@/src/context/SnapshotContext';
-import { getSummaryText } from '@/src/lib/reading';
+import { SnapshotProvider } from '@/src/context/SnapshotContext';
 import type { PageName } from '@/src/lib/records';
 import type { TimerSource } from '@/src/lib/timerSource';
 import { COLORS } from '@/src/theme/colors';
@@ -45,7 +45,11 @@ export function Page({ name, sources, children }: PageProps): ReactElement {
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
             {PAGE_TITLES[name]}
           </AppText>
-          {name !== 'tod' && <HeaderClock />}
+          {name !== 'tod' && (
+            <AppText variant="body" color={COLORS.secondaryText} style={styles.clock}>
+              <SummaryText source="tod" />
+            </AppText>
+          )}
           <TapTarget
             aria-label="Settings"
             onPress={() => actions.setOpenSheet('settings')}
@@ -74,15 +78,6 @@ export function PageMargins({ style, ...props }: ViewProps): ReactElement {
     marginRight: insets.right + PAGE_MARGIN,
   };
   return <View style={[margins, style]} {...props} />;
-}
-
-function HeaderClock(): ReactElement {
-  const time = useSnapshot((snapshot) => getSummaryText(snapshot, 'tod'));
-  return (
-    <AppText variant="body" color={COLORS.secondaryText} style={styles.clock}>
-      {time}
-    </AppText>
-  );
 }
 
 const styles = StyleSheet.create({

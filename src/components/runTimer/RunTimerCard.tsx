@@ -14,7 +14,7 @@ import { SnapshotProvider } from '@/src/context/SnapshotContext';
 import { useOpenFullscreen } from '@/src/hooks/useAppNavigation';
 import { useRunCardSwipe } from '@/src/hooks/useRunCardSwipe';
 import { formatClockTime } from '@/src/lib/clockFormat';
-import { RUN_STATE_NAMES } from '@/src/lib/reading';
+import { getStateName } from '@/src/lib/reading';
 import type { Records, RunTimerId } from '@/src/lib/records';
 import { RUN_SOURCES } from '@/src/lib/timerSource';
 import { COLORS } from '@/src/theme/colors';
@@ -36,6 +36,7 @@ export function RunTimerCard({
   const source = RUN_SOURCES[id];
   const accent = useAccent();
   const { label, state } = useAppState(({ runTimers }) => runTimers[id]);
+  const stateName = useAppState((records) => getStateName(records, source));
   const footerText = useAppState((records) => getFooterText(records, id));
   const swipe = useRunCardSwipe(id, cardTrack);
   const openFullscreen = useOpenFullscreen(source);
@@ -48,10 +49,7 @@ export function RunTimerCard({
           <AppText variant="label" color={accent.color} numberOfLines={1} style={styles.text}>
             {label}
           </AppText>
-          <StateChip
-            title={RUN_STATE_NAMES[state]}
-            color={state === 'running' ? accent.color : undefined}
-          />
+          <StateChip title={stateName} color={state === 'running' ? accent.color : undefined} />
         </View>
         <SnapshotProvider sources={sources} showsTenths>
           <SecondsRing source={source}>

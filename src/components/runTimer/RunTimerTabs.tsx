@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { DigitText } from '@/src/components/common/DigitText';
 import { Dot } from '@/src/components/common/Dot';
+import { SummaryText } from '@/src/components/common/SummaryText';
 import { TapTarget } from '@/src/components/common/TapTarget';
 import { PageMargins } from '@/src/components/pager/Page';
 import { useLayout } from '@/src/context/LayoutContext';
-import { useAccent, useActions } from '@/src/context/RuntimeContext';
-import { useSnapshot } from '@/src/context/SnapshotContext';
-import { getSpokenText, getSummaryText } from '@/src/lib/reading';
+import { useAccent, useActions, useAppState } from '@/src/context/RuntimeContext';
+import { getStateName } from '@/src/lib/reading';
 import { RUN_TIMER_IDS, type RunTimerId } from '@/src/lib/records';
 import { RUN_SOURCES } from '@/src/lib/timerSource';
 import { applyOpacity, COLORS } from '@/src/theme/colors';
@@ -31,13 +31,10 @@ function RunTimerTab({ id }: { id: RunTimerId }): ReactElement {
   const accent = useAccent();
   const actions = useActions();
   const { summaryFontSize, gap } = useLayout();
-  const { label, value, spokenText, isRunning, isSelected } = useSnapshot((snapshot) => ({
-    label: snapshot.runTimers[id].label,
-    value: getSummaryText(snapshot, RUN_SOURCES[id]),
-    spokenText: getSpokenText(snapshot, RUN_SOURCES[id]),
-    isRunning: snapshot.runTimers[id].state === 'running',
-    isSelected: snapshot.settings.lastRunTab === id,
-  }));
+  const { label, state } = useAppState(({ runTimers }) => runTimers[id]);
+  const isSelected = useAppState(({ settings }) => settings.lastRunTab === id);
+  const stateName = useAppState((records) => getStateName(records, RUN_SOURCES[id]));
+  const isRunning = state === 'running';
   const selectedStyle = {
     borderColor: accent.color,
     backgroundColor: applyOpacity(accent.color, 0.12),
@@ -46,7 +43,7 @@ function RunTimerTab({ id }: { id: RunTimerId }): ReactElement {
   return (
     <TapTarget
       role="tab"
-      aria-label={spokenText}
+      accessibilityHint={stateName}
       aria-selected={isSelected}
       onPress={() => actions.setSetting('lastRunTab', id)}
       style={[styles.tab, { paddingVertical: gap }, isSelected && selectedStyle]}
@@ -66,7 +63,7 @@ function RunTimerTab({ id }: { id: RunTimerId }): ReactElement {
         fontSize={summaryFontSize + 3}
         color={isSelected || isRunning ? COLORS.text : COLORS.secondaryText}
       >
-        {value}
+        <SummaryText source={RUN_SOURCES[id]} />
       </DigitText>
     </TapTarget>
   );
@@ -76,6 +73,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tab: {
     flex: 1,
+    justifyContent: 'space-between',
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: 'transparent',
