@@ -52,7 +52,7 @@ function AppContent(): ReactElement {
     <View style={styles.fill} onLayout={() => ignoreRejection(services.hideSplashScreen())}>
       <PageBackground />
       <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => actions.setOpenSheet(null)}>
-        <View aria-hidden={openSheet !== null} style={styles.fill}>
+        <View collapsable={false} aria-hidden={openSheet !== null} style={styles.fill}>
           <Navigator />
         </View>
         {openSheet === 'settings' && <SettingsSheet />}

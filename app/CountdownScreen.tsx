@@ -14,14 +14,16 @@ import { UNITS } from '@/src/lib/units';
 const SOURCES: TimerSource[] = ['tod', 'countdown'];
 
 export function CountdownScreen(): ReactElement {
-  const { gap, isSideBySide } = useLayout();
+  const { gap, isSideBySide, density } = useLayout();
   return (
     <Page name="countdown" sources={SOURCES}>
       <PageBody
         display={<CountdownCard />}
         controls={
           <>
-            <View style={[styles.units, { gap }, isSideBySide && styles.stretched]}>
+            <View
+              style={[density !== 'large' && styles.row, { gap }, isSideBySide && styles.stretched]}
+            >
               {UNITS.map((unit) => (
                 <UnitButton key={unit} unit={unit} />
               ))}
@@ -36,6 +38,6 @@ export function CountdownScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  units: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   stretched: { flexGrow: 1 },
 });

@@ -22,7 +22,7 @@ import { PAGE_MARGIN } from '@/src/theme/sizes';
 
 const CLOSE_VISIBLE_MS = 4000;
 const DIGITS_WIDTH_FRACTION = 0.96;
-const DIGITS_HEIGHT_FRACTION = 0.56;
+const DIGITS_HEIGHT_FRACTION = 0.54;
 /** The label's font size as a fraction of the window's shorter side. */
 const LABEL_SIZE_FRACTION = 0.054;
 
@@ -67,7 +67,7 @@ function FullscreenView({ source }: { source: TimerSource }): ReactElement {
                 {
                   fontSize: labelSize,
                   letterSpacing: labelSize * 0.16,
-                  marginBottom: labelSize / 2,
+                  marginBottom: labelSize / 4,
                 },
               ]}
             >
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.fullscreen },
   picture: { flex: 1, alignItems: 'center' },
   above: { flex: 1, justifyContent: 'flex-end' },
-  below: { flex: 0.9 },
+  below: { flex: 0.7 },
   label: { textAlign: 'center' },
   close: {
     position: 'absolute',

@@ -21,7 +21,7 @@ export function AndroidTimePicker({ value, clockFormat, onSet, onCancel }: TimeP
       negativeButton: { label: 'Cancel' },
       onValueChange: (_event, date) => onSet(fromPickerDate(date)),
       onDismiss: onCancel,
-      onError: onCancel,
+      onError: () => onCancel(),
     });
   });
 

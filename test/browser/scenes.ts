@@ -95,6 +95,15 @@ function createDragScene(deltaX: number, deltaY: number): Scene {
 const openSettings: Scene = (app) => app.tapAndAnimate(app.getControl('button', 'Settings'));
 const openTarget: Scene = (app) => app.tapAndAnimate('countdown-target');
 
+/** Makes the clock's formatter throw. React logs the error that it catches, which is expected. */
+const causeRenderError: Scene = async (app) => {
+  await app.page.evaluate(() => {
+    console.error = () => {};
+    Object.assign(Date.prototype, { getHours: undefined });
+  });
+  await app.advanceTime(1000);
+};
+
 export const PAGE_SCENES: Record<string, Scene> = {
   clock: createScene(SHOW),
   'clock-longest': createScene({ ...LONGEST_VALUES, accentColor: '#60A5FA' }),
@@ -125,6 +134,7 @@ export const PAGE_SCENES: Record<string, Scene> = {
   'target-24h': createCountdownScene({}, openTarget),
   'target-12h': createCountdownScene({ clockFormat: '12h' }, openTarget),
   settings: createScene({ ...SHOW, accentColor: '#22D3EE' }, openSettings),
+  recovery: createScene(SHOW, causeRenderError),
   'settings-longest': createScene(LONGEST_VALUES, openSettings),
 };
 

@@ -1,6 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
+import { useLayout } from '@/src/context/LayoutContext';
+
+/** Icons grow with the text, as far as a 44 pt button holds them. */
+const MAX_SCALE = 1.4;
+
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
@@ -10,6 +15,7 @@ interface IconProps {
 }
 
 /** Icons are decorative: the control that holds one carries the accessible name. */
-export function Icon(props: IconProps): ReactElement {
-  return <Ionicons aria-hidden {...props} />;
+export function Icon({ size, ...props }: IconProps): ReactElement {
+  const scale = Math.min(useLayout().textScale, MAX_SCALE);
+  return <Ionicons aria-hidden size={size * scale} {...props} />;
 }

@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   topDivider: { borderTopWidth: 1 },
   statistic: { alignItems: 'center' },
   value: { justifyContent: 'center' },
-  captionRow: { maxWidth: '96%', flexDirection: 'row', alignItems: 'center', gap: 5 },
+  captionRow: { maxWidth: '90%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   caption: { flexShrink: 1 },
 });

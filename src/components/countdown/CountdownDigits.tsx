@@ -38,7 +38,7 @@ export function CountdownDigits({ caption, onPress }: CountdownDigitsProps): Rea
   const digitsHeight = size.height - (caption ? MIN_TOUCH_SIZE : 0);
 
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View style={[styles.area, caption !== null && styles.captioned]} onLayout={onLayout}>
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={styles.swipeTarget}>
           <TimerDisplay
@@ -57,5 +57,7 @@ export function CountdownDigits({ caption, onPress }: CountdownDigitsProps): Rea
 
 const styles = StyleSheet.create({
   area: { flex: 1, justifyContent: 'center' },
+  // Balances the empty space in the caption's touch target.
+  captioned: { marginTop: 12 },
   swipeTarget: { alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/src/components/common/AppText';
 import { DigitText } from '@/src/components/common/DigitText';
@@ -23,6 +23,9 @@ const UNIT_TEXTS: Record<Unit, { letter: string; name: string; noun: string; sym
   seconds: { letter: 'S', name: 'Seconds', noun: 'second', symbol: 'sec' },
 };
 
+/** Also bridges the frames between a tap's cancellation and the start of a drag or long press. */
+const HIGHLIGHT_FADE = { duration: 160 };
+
 const ACCESSIBILITY_ACTIONS = [
   { name: 'increment', label: 'Increase' },
   { name: 'decrement', label: 'Decrease' },
@@ -37,7 +40,7 @@ function getActionValue(actionName: string, unit: Unit, value: number): number {
 export function UnitButton({ unit }: { unit: Unit }): ReactElement {
   const accent = useAccent();
   const actions = useActions();
-  const { unitButtonHeight, unitFontSize } = useLayout();
+  const { unitButtonHeight, unitFontSize, density } = useLayout();
   const value = useAppState(({ countdown }) => getUnitValue(countdown, unit));
   const isLocked = useAppState(({ countdown }) => !canEditCountdown(countdown));
   const isEditing = useAppState(({ unitEdit }) => unitEdit?.unit === unit);
@@ -45,7 +48,7 @@ export function UnitButton({ unit }: { unit: Unit }): ReactElement {
   const { letter, name, noun, symbol } = UNIT_TEXTS[unit];
 
   const highlightStyle = useAnimatedStyle(() => ({
-    opacity: isEditing || (isPressed.get() && !isLocked) ? 1 : 0,
+    opacity: isEditing || (isPressed.get() && !isLocked) ? 1 : withTiming(0, HIGHLIGHT_FADE),
   }));
   const highlightColors = {
     borderColor: accent.color,
@@ -74,7 +77,12 @@ export function UnitButton({ unit }: { unit: Unit }): ReactElement {
           aria-valuetext={formatQuantity(value, noun)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          style={[styles.button, { minHeight: unitButtonHeight }, isLocked && styles.locked]}
+          style={[
+            styles.button,
+            { minHeight: unitButtonHeight },
+            density === 'large' && styles.wide,
+            isLocked && styles.locked,
+          ]}
         >
           <LinearGradient colors={COLORS.unitGradient} style={[styles.layer, styles.surface]} />
           <Animated.View
@@ -83,7 +91,7 @@ export function UnitButton({ unit }: { unit: Unit }): ReactElement {
           <DigitText fontSize={unitFontSize} color={COLORS.text} style={styles.value}>
             {padTwoDigits(value)}
           </DigitText>
-          <AppText variant="button" color={accent.color}>
+          <AppText variant={density === 'large' ? 'title' : 'button'} color={accent.color}>
             {letter}
           </AppText>
         </View>
@@ -96,6 +104,7 @@ export function UnitButton({ unit }: { unit: Unit }): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  wide: { flexDirection: 'row', gap: 16 },
   locked: { opacity: DISABLED_OPACITY },
   layer: { ...StyleSheet.absoluteFill, borderRadius: RADII.large },
   surface: { borderWidth: 1, borderColor: COLORS.controlBorder },

@@ -58,7 +58,7 @@ export function PagerPage({
       index={index}
       isSelected={index === selectedIndex && !isCovered}
       isTrackMoving={isMoving && !isCovered}
-      style={isCovered && styles.covered}
+      style={[styles.page, isCovered && styles.covered]}
     >
       {children}
     </SlidingPanel>
@@ -67,6 +67,8 @@ export function PagerPage({
 
 const styles = StyleSheet.create({
   pager: { flex: 1, overflow: 'hidden' },
+  // Clipped, so that the off-screen run card is not drawn over the next page.
+  page: { overflow: 'hidden' },
   // Not display: 'none', which would discard the sizes that the displays have measured.
   covered: { opacity: 0 },
 });

@@ -33,7 +33,7 @@ export function SlidingPanel({
   return (
     <Animated.View
       aria-hidden={!isSelected}
-      style={[styles.panel, !isSelected && styles.inert, style, slideStyle]}
+      style={[StyleSheet.absoluteFill, !isSelected && styles.inert, style, slideStyle]}
     >
       <VisibilityContext value={isParentVisible && (isSelected || isTrackMoving)}>
         {children}
@@ -43,7 +43,5 @@ export function SlidingPanel({
 }
 
 const styles = StyleSheet.create({
-  // Clipped, so that the off-screen card of one page is not drawn over the next page.
-  panel: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   inert: { pointerEvents: 'none' },
 });
