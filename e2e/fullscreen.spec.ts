@@ -1,6 +1,23 @@
 import { expect, test } from '@/test/browser/fixtures';
 import { getCenter } from '@/test/browser/PreviewApp';
-import { createPausedCountdown } from '@/test/records';
+import { createLiveCountdown, createPausedCountdown } from '@/test/records';
+
+for (const [testId, lastPage, label] of [
+  ['clock-display', 'tod', 'Time of Day'],
+  ['run-display-A', 'run', 'Run A'],
+  ['countdown-display', 'countdown', 'Countdown'],
+] as const) {
+  test(`a tap on ${testId} opens it in Fullscreen`, async ({ app, page }) => {
+    await app.launch({
+      lastPage,
+      countdownFormat: 'timecode',
+      countdown: createLiveCountdown(60_000, 30_000),
+    });
+    await app.locate(testId).tap();
+    await expect(app.locate('fullscreen-display')).toBeVisible();
+    await expect(page.getByRole('timer')).toHaveAccessibleName(new RegExp(`^${label},`));
+  });
+}
 
 test('HH:MM:SS fills 90% of the width and 31% of the height at 1920 × 1080', async ({
   app,

@@ -57,22 +57,25 @@ export function TimecodeDigits({
 
   return (
     <View testID={testID} style={[styles.container, size]}>
-      <AnimatedTextInput
-        editable={false}
-        allowFontScaling={false}
-        underlineColorAndroid="transparent"
-        animatedProps={animatedProps}
-        style={[
-          DIGIT_STYLE,
-          styles.input,
-          { width: size.width * WIDTH_FACTOR, height: size.height, fontSize, color },
-        ]}
-      />
+      <View style={styles.inert}>
+        <AnimatedTextInput
+          editable={false}
+          allowFontScaling={false}
+          underlineColorAndroid="transparent"
+          animatedProps={animatedProps}
+          style={[
+            DIGIT_STYLE,
+            styles.input,
+            { width: size.width * WIDTH_FACTOR, height: size.height, fontSize, color },
+          ]}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
+  inert: { pointerEvents: 'none' },
   input: { padding: 0, textAlign: 'center' },
 });

@@ -102,5 +102,5 @@ function SpokenTimer({ source, ...props }: ViewProps & { source: TimerSource }):
 
 const styles = StyleSheet.create({
   timer: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
-  lineBox: { position: 'absolute', pointerEvents: 'none' },
+  lineBox: { position: 'absolute' },
 });
