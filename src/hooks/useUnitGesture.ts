@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture, type LongPressGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePager } from '@/src/context/PagerContext';
 import { useActions, useRuntime } from '@/src/context/RuntimeContext';
@@ -22,19 +23,20 @@ function useUnitLongPress(unit: Unit): LongPressGesture {
   const runtime = useRuntime();
   const { pageSwipe } = usePager();
 
-  return useMemo(
-    () =>
-      Gesture.LongPress()
-        .withTestId(`${unit}-long-press`)
-        .runOnJS(true)
-        .minDuration(LONG_PRESS_ACTIVATION_MS)
-        .maxDistance(LONG_PRESS_MAX_DISTANCE)
-        .shouldCancelWhenOutside(false)
-        .blocksExternalGesture(pageSwipe)
-        .onStart(() => startLongPressRepeat(runtime, unit))
-        .onEnd(() => runtime.actions.endUnitEdit(unit)),
-    [runtime, pageSwipe, unit],
-  );
+  return useMemo(() => {
+    // Defined outside the worklets, which would otherwise copy the runtime to the UI thread.
+    const startRepeat = (): void => startLongPressRepeat(runtime, unit);
+    const endRepeat = (): void => runtime.actions.endUnitEdit(unit);
+
+    return Gesture.LongPress()
+      .withTestId(`${unit}-long-press`)
+      .minDuration(LONG_PRESS_ACTIVATION_MS)
+      .maxDistance(LONG_PRESS_MAX_DISTANCE)
+      .shouldCancelWhenOutside(false)
+      .blocksExternalGesture(pageSwipe)
+      .onStart(() => scheduleOnRN(startRepeat))
+      .onEnd(() => scheduleOnRN(endRepeat));
+  }, [runtime, pageSwipe, unit]);
 }
 
 /**
