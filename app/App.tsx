@@ -18,8 +18,6 @@ import { FONT_SOURCES } from '@/src/theme/typography';
 
 import { Navigator } from './Navigator';
 import { RecoveryScreen } from './RecoveryScreen';
-import { SettingsSheet } from './SettingsSheet';
-import { TargetTimeSheet } from './TargetTimeSheet';
 
 /** Renders nothing, behind the splash screen, until the fonts and the stored records have loaded. */
 export function App({ services }: { services: Services }): ReactElement | null {
@@ -45,21 +43,22 @@ export function App({ services }: { services: Services }): ReactElement | null {
 function AppContent(): ReactElement {
   const services = useServices();
   const actions = useActions();
-  const openSheet = useAppState((state) => state.openSheet);
-  useKeepAwake('counting', useAppState(isAnyTimerCounting));
 
   return (
     <View style={styles.fill} onLayout={() => ignoreRejection(services.hideSplashScreen())}>
+      <KeepAwakeWhileCounting />
       <PageBackground />
       <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => actions.setOpenSheet(null)}>
-        <View collapsable={false} aria-hidden={openSheet !== null} style={styles.fill}>
-          <Navigator />
-        </View>
-        {openSheet === 'settings' && <SettingsSheet />}
-        {openSheet === 'target' && <TargetTimeSheet />}
+        <Navigator />
       </ErrorBoundary>
     </View>
   );
+}
+
+/** A component of its own, so that Start and Stop do not render the navigator again. */
+function KeepAwakeWhileCounting(): null {
+  useKeepAwake('counting', useAppState(isAnyTimerCounting));
+  return null;
 }
 
 const styles = StyleSheet.create({

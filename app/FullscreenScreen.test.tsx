@@ -116,6 +116,13 @@ if (Platform.OS === 'android') {
   });
 }
 
+it('shows no sheet that a second finger opened at the same moment', async () => {
+  await renderApp({ lastPage: 'countdown' });
+  await tap('countdown-target');
+  await tap('countdown-display');
+  expect(screen.queryByText('Target time', { includeHiddenElements: true })).toBeNull();
+});
+
 it('shows no toast', async () => {
   await renderApp({ lastPage: 'run', A: createStoppedTimer('A', 3000) });
   await tap('run-reset-A');

@@ -4,21 +4,18 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 
-import { ToastHost } from '@/src/components/common/ToastHost';
-import { Pager, PagerPage } from '@/src/components/pager/Pager';
-import { useActions, useAppState, useRuntime } from '@/src/context/RuntimeContext';
-import { useServices } from '@/src/context/ServicesContext';
+import { PagerPage } from '@/src/components/pager/Pager';
+import { useRuntime } from '@/src/context/RuntimeContext';
 import type { RouteParams } from '@/src/hooks/useAppNavigation';
-import { useKeepAwake } from '@/src/hooks/useKeepAwake';
-import { useOrientationLock } from '@/src/hooks/useOrientationLock';
 import { getWrappedItem } from '@/src/lib/math';
 import { PAGE_NAMES } from '@/src/lib/records';
 
 import { CountdownScreen } from './CountdownScreen';
 import { FullscreenScreen } from './FullscreenScreen';
+import { NavigatorLayout } from './NavigatorLayout';
 import { RunTimeScreen } from './RunTimeScreen';
 import { TimeOfDayScreen } from './TimeOfDayScreen';
 
@@ -29,7 +26,7 @@ const Tab = createBottomTabNavigator<RouteParams>();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: 'transparent' } };
 
-export const Navigator = memo(function Navigator(): ReactElement {
+export function Navigator(): ReactElement {
   const { store } = useRuntime();
   const [initialPage] = useState(() => store.getState().settings.lastPage);
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -68,42 +65,5 @@ export const Navigator = memo(function Navigator(): ReactElement {
         <Tab.Screen name="fullscreen" component={FullscreenScreen} />
       </Tab.Navigator>
     </NavigationContainer>
-  );
-});
-
-interface NavigatorLayoutProps {
-  routeName: keyof RouteParams;
-  onSelectPage(index: number): void;
-  children: ReactNode;
-}
-
-/** Everything that follows the focused route. */
-function NavigatorLayout({
-  routeName,
-  onSelectPage,
-  children,
-}: NavigatorLayoutProps): ReactElement {
-  const { SystemBars } = useServices();
-  const actions = useActions();
-  const lastPage = useAppState((state) => state.settings.lastPage);
-  const isFullscreen = routeName === 'fullscreen';
-  const pageName = isFullscreen ? lastPage : routeName;
-
-  useEffect(() => actions.setSetting('lastPage', pageName), [actions, pageName]);
-  useOrientationLock(isFullscreen);
-  useKeepAwake('fullscreen', isFullscreen);
-
-  return (
-    <>
-      <Pager
-        selectedIndex={PAGE_NAMES.indexOf(pageName)}
-        isCovered={isFullscreen}
-        onSelect={onSelectPage}
-      >
-        {children}
-      </Pager>
-      <SystemBars isHidden={isFullscreen} />
-      {!isFullscreen && <ToastHost />}
-    </>
   );
 }

@@ -24,13 +24,13 @@ export function isTabletSize({ width, height }: Size): boolean {
 }
 
 export function getLayout(safeSize: Size, fontScale: number): Layout {
-  const isTablet = isTabletSize(safeSize);
-  const isSideBySide = isTablet || safeSize.width > safeSize.height;
+  const isLarge = isTabletSize(safeSize) && safeSize.width >= MIN_SIDE_BY_SIDE_SIZE.width;
+  const isSideBySide = isLarge || safeSize.width > safeSize.height;
   const minSize = isSideBySide ? MIN_SIDE_BY_SIDE_SIZE : MIN_STACKED_SIZE;
   const availableScale = Math.min(safeSize.width / minSize.width, safeSize.height / minSize.height);
-  const preferredScale = isTablet ? fontScale * TABLET_TEXT_SCALE : fontScale;
+  const preferredScale = isLarge ? fontScale * TABLET_TEXT_SCALE : fontScale;
   const textScale = Math.min(preferredScale, clamp(availableScale, 1, MAX_TEXT_SCALE));
   const isShort = safeSize.height < (isSideBySide ? 500 : 700);
-  const density = isTablet ? 'large' : isShort ? 'compact' : 'regular';
+  const density = isLarge ? 'large' : isShort ? 'compact' : 'regular';
   return { isSideBySide, density, textScale };
 }
