@@ -13,6 +13,7 @@ function restrictImports(files, group) {
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios'] },
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],

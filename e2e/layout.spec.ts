@@ -36,10 +36,12 @@ function findLayoutFaults() {
   for (const [index, text] of texts.entries()) {
     const box = getGlyphBox(text);
     const isTimerName = /WWW|基調/.test(text.textContent!);
-    if (text.scrollWidth > text.clientWidth + 1 && !isTimerName)
+    if (text.scrollWidth > text.clientWidth + 1 && !isTimerName) {
       faults.push(`${text.textContent} is truncated`);
-    if (box.left < 0 || box.right > innerWidth || box.top < 0)
+    }
+    if (box.left < 0 || box.right > innerWidth || box.top < 0) {
       faults.push(`${text.textContent} is off screen`);
+    }
     for (const other of texts.slice(index + 1)) {
       const { left, right, top, bottom } = getGlyphBox(other);
       const isOverlapping =

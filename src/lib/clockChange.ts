@@ -3,7 +3,7 @@ import { setZeroAt } from './countdown';
 import { isCountdownLive } from './countdownStatus';
 import type { Countdown, RunTimer } from './records';
 
-export const CLOCK_CHANGE_THRESHOLD_MS = 1000;
+const CLOCK_CHANGE_THRESHOLD_MS = 1000;
 
 export interface ClockSample {
   epochMs: number;

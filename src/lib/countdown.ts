@@ -110,8 +110,9 @@ export function setTarget(
 /** Resolves a future target again, because its clock time is a different instant in a new zone. */
 export function refreshTarget(countdown: Countdown, nowEpochMs: number): Countdown {
   const { targetClock, targetEpochMs: storedEpochMs } = countdown;
-  if (targetClock === null || storedEpochMs === null || storedEpochMs <= nowEpochMs)
+  if (targetClock === null || storedEpochMs === null || storedEpochMs <= nowEpochMs) {
     return countdown;
+  }
   const targetEpochMs = resolveTargetEpochMs(targetClock, nowEpochMs);
   if (targetEpochMs === storedEpochMs) return countdown;
   if (isCountdownLive(countdown)) {

@@ -63,8 +63,9 @@ export function getDisplayText(snapshot: Snapshot, source: TimerSource): Display
 
 /** Returns the text of a small display, which is always in whole seconds. */
 export function getSummaryText(snapshot: Snapshot, source: TimerSource): string {
-  if (source === 'countdown')
+  if (source === 'countdown') {
     return formatCountdown(snapshot.countdown, 'hms', snapshot.nowEpochMs);
+  }
   const { digits, suffix } = getDisplayText(snapshot, source);
   return source === 'tod' ? digits + suffix : digits;
 }

@@ -50,8 +50,9 @@ export function createClockSync(store: AppStore, onZero: () => void): () => numb
 
     const shifted = changeMs === 0 ? null : shiftTimers(state, changeMs, sample.epochMs);
     const countdown = applyZeroCrossing(shifted?.countdown ?? state.countdown, sample.epochMs);
-    if (shifted !== null || countdown !== state.countdown)
+    if (shifted !== null || countdown !== state.countdown) {
       store.setState({ ...shifted, countdown });
+    }
 
     const hasReachedZero = state.countdown.state === 'running' && countdown.state === 'countingUp';
     if (hasReachedZero && wasForegroundAtZero(state, sample.epochMs)) onZero();

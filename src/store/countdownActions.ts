@@ -44,7 +44,7 @@ export function createCountdownActions({
     return undoOffer?.type === 'runTimerReset' ? undoOffer : null;
   }
 
-  /** Returns the previous record, or null when the transition did not apply. */
+  /** Applies `transition` now. Returns the previous record, or null when nothing changed. */
   function applyTransition(transition: Transition): Countdown | null {
     const nowEpochMs = syncClock();
     const previous = store.getState().countdown;
@@ -101,8 +101,9 @@ export function createCountdownActions({
 
     beginUnitEdit(unit) {
       const { countdown } = store.getState();
-      if (canEditCountdown(countdown))
+      if (canEditCountdown(countdown)) {
         store.setState({ unitEdit: { unit, initialCountdown: countdown } });
+      }
     },
 
     updateUnitEdit(unit, getValue) {

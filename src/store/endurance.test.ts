@@ -121,8 +121,9 @@ describe('over 100 hours, with the display visible for 5 minutes of each', () =>
     const secondPhasesMs: number[] = [];
     const pendingTimeoutCounts = new Set<number>();
     snapshotStore.subscribe(({ nowEpochMs }, previous) => {
-      if (Math.floor(nowEpochMs / 1000) > Math.floor(previous.nowEpochMs / 1000))
+      if (Math.floor(nowEpochMs / 1000) > Math.floor(previous.nowEpochMs / 1000)) {
         secondPhasesMs.push(nowEpochMs % 1000);
+      }
     });
     for (let hour = 0; hour < 100; hour++) {
       const stopRefresh = startSnapshotRefresh(runtime, snapshotStore, ['runA', 'countdown'], 1000);

@@ -21,8 +21,9 @@ export class ReferenceModel {
   };
 
   passTime(durationMs: number) {
-    for (const timer of Object.values(this.runTimers))
+    for (const timer of Object.values(this.runTimers)) {
       if (timer.isRunning) timer.elapsedMs += durationMs;
+    }
     if (this.countdown.isCounting) this.countdown.remainingMs -= durationMs;
     if (this.countdown.msToTarget !== null) this.countdown.msToTarget -= durationMs;
   }
@@ -66,8 +67,9 @@ export class ReferenceModel {
 
   setUnit(unitMs: number, value: number) {
     const currentValue = Math.floor(this.countdown.setMs / unitMs) % 60;
-    if (!this.isLocked() && value !== currentValue)
+    if (!this.isLocked() && value !== currentValue) {
       this.load(this.countdown.setMs + (value - currentValue) * unitMs);
+    }
   }
 
   setTarget(msToTarget: number) {
@@ -77,8 +79,9 @@ export class ReferenceModel {
   adjust(deltaMs: number) {
     const remainingMs = this.countdown.remainingMs + deltaMs;
     const isAllowed = deltaMs < 0 ? remainingMs > 0 : remainingMs <= MAX_REMAINING_MS;
-    if (this.countdown.isCounting && isAllowed)
+    if (this.countdown.isCounting && isAllowed) {
       Object.assign(this.countdown, { remainingMs, msToTarget: null });
+    }
   }
 
   readRunTimer(id: 'A' | 'B') {

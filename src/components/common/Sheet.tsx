@@ -50,8 +50,9 @@ export function Sheet({
   );
 
   const scrollToFocus = useCallback(() => {
-    if (focusedOffsetY !== undefined)
+    if (focusedOffsetY !== undefined) {
       scrollViewRef.current?.scrollTo({ y: focusedOffsetY, animated: false });
+    }
   }, [focusedOffsetY]);
 
   useEffect(scrollToFocus, [scrollToFocus]);

@@ -20,8 +20,6 @@ interface TextDigitsProps {
   testID: string;
 }
 
-// The components that subscribe to the time return bare strings, so a tick renders no Text.
-
 export function TextDigits({ source, size, ...props }: TextDigitsProps): ReactElement {
   const accent = useAccent();
   return (
@@ -37,6 +35,7 @@ export function TextDigits({ source, size, ...props }: TextDigitsProps): ReactEl
   );
 }
 
+/** Returns a bare string, so that a tick does not render the Text around it again. */
 function DisplayPart({ source, part }: { source: TimerSource; part: 'digits' | 'suffix' }): string {
   return useSnapshot((snapshot) => getDisplayText(snapshot, source)[part]);
 }

@@ -48,8 +48,9 @@ export function TimecodeDigits({
       holdUntilMs.set(timestamp + CLOCK_CHANGE_HOLD_MS);
     }
     previousSample.set(sample);
-    if (timestamp >= holdUntilMs.get())
+    if (timestamp >= holdUntilMs.get()) {
       text.set(formatRemaining(zeroAtEpochMs - sample.epochMs, 'timecode'));
+    }
   });
 
   // Without defaultValue, a React commit restores the native view's earlier text.
