@@ -19,7 +19,7 @@ import { FONT_SOURCES } from '@/src/theme/typography';
 import { Navigator } from './Navigator';
 import { RecoveryScreen } from './RecoveryScreen';
 
-/** Renders nothing, behind the splash screen, until the fonts and the stored records have loaded. */
+/** Renders nothing, behind the splash screen, until the fonts and records have loaded. */
 export function App({ services }: { services: Services }): ReactElement | null {
   const runtime = useStartedRuntime(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);

@@ -19,7 +19,7 @@ interface NavigatorLayoutProps {
   children: ReactNode;
 }
 
-/** Everything that follows the focused route. Fullscreen is on air, so it gets no sheet or toast. */
+/** Everything that follows the focused route. No sheet or toast is drawn over Fullscreen. */
 export function NavigatorLayout({
   routeName,
   onSelectPage,

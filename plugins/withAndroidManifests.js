@@ -28,7 +28,7 @@ function withoutReleaseInternet(config) {
   ]);
 }
 
-/** In a right-to-left system language, H, M and S would otherwise be mirrored and the digits not. */
+/** A right-to-left system language would otherwise mirror H, M and S, but not the digits. */
 function withLeftToRightLayout(config) {
   return withAndroidManifest(config, (modConfig) => {
     AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults).$[

@@ -1,4 +1,4 @@
-/** Builds stored records for tests, screenshots and benchmarks, without using the app's transitions. */
+/** Builds records for tests, screenshots and benchmarks, without the app's transitions. */
 import {
   type Countdown,
   DEFAULT_COUNTDOWN,

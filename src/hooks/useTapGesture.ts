@@ -7,7 +7,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { HOUR_MS } from '@/src/lib/duration';
 
-/** Allows for the movement of a thumb that rests on a button while it waits for a cue. */
+/** Tolerates the movement of a finger that is held on a button before release. */
 const MAX_TAP_DISTANCE = 24;
 
 /**

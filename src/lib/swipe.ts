@@ -4,8 +4,8 @@ const COMMIT_DISTANCE = 56;
 const FLING_VELOCITY = 400;
 
 /**
- * Returns 1 for a swipe to the left (next), −1 for one to the right (previous), and 0 for one that
- * is too short or is flung back towards its start.
+ * Returns 1 for a swipe to the left (next), −1 for one to the right (previous), and 0 for one
+ * that is too short or ends with a fling in the opposite direction.
  */
 export function getSwipeStep(translationX: number, velocityX: number): number {
   'worklet';

@@ -6,8 +6,8 @@ import { fromPickerDate, PICKER_TIME_ZONE, toPickerDate } from './pickerDate';
 import type { TimePickerProps } from './services';
 
 /**
- * Android's wheel exists only as a dialog, which reports its value when Set is pressed. It is opened
- * imperatively, because the component form resets the wheel on every render.
+ * Android's wheel exists only as a dialog, which reports its value when Set is pressed. It is
+ * opened imperatively, because the component form resets the wheel on every render.
  */
 export function AndroidTimePicker({ value, clockFormat, onSet, onCancel }: TimePickerProps): null {
   const openDialog = useEffectEvent(() => {

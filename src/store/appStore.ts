@@ -34,7 +34,7 @@ export interface AppState extends Records {
 
 export type AppStore = StoreApi<AppState>;
 
-/** The store starts in the background, so that a launch is handled as a return to the foreground. */
+/** The store starts in the background, so that a launch counts as a return to the foreground. */
 export function createAppStore(records: Records, notice: Notice | null): AppStore {
   return createStore<AppState>(() => ({
     ...records,

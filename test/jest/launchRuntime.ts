@@ -50,7 +50,7 @@ export function launchRuntime(overrides?: RecordOverrides) {
   return launchOnStorage(createInMemoryStorage(overrides && createStoredValues(overrides)));
 }
 
-/** Kills the app without a last write, and launches it again after the wall clock moves by awayMs. */
+/** Kills the app without a last write, and launches it again awayMs later on the wall clock. */
 export async function relaunchRuntime(runtime: TestRuntime, awayMs = 0) {
   await advanceTime();
   runtime.stop();

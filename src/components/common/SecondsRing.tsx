@@ -20,7 +20,7 @@ interface SecondsRingProps {
   children(digitsBox: Size): ReactNode;
 }
 
-/** Fills its parent with the largest ring that fits, or with the digits alone if that is too small. */
+/** Fills its parent with the largest ring that fits. Below MIN_DIAMETER it omits the ring. */
 export function SecondsRing({ source, children }: SecondsRingProps): ReactElement {
   const [{ width, height }, onLayout] = useMeasuredSize();
   const diameter = Math.min(width, height);
