@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { SwipeTrack } from '@/src/context/PagerContext';
 import { clamp } from '@/src/lib/math';
@@ -14,24 +12,13 @@ const OVERSCROLL_FACTOR = 0.2;
 const LAST_PAGE_INDEX = PAGE_NAMES.length - 1;
 
 export function usePageSwipe(track: SwipeTrack, isEnabled: boolean): PanGesture {
-  const { width } = useSafeAreaFrame();
-  const startPosition = useSharedValue(0);
-
   const options = useMemo<SwipeOptions>(
     () => ({
       testId: 'page-swipe',
       isEnabled,
-      onTouchChange: (isTouched) => {
+      track,
+      onMove: (position) => {
         'worklet';
-        track.isTouched.set(isTouched);
-      },
-      onStart: () => {
-        'worklet';
-        startPosition.set(track.position.get());
-      },
-      onMove: (deltaX) => {
-        'worklet';
-        const position = startPosition.get() - deltaX / width;
         const clampedPosition = clamp(position, 0, LAST_PAGE_INDEX);
         track.position.set(clampedPosition + (position - clampedPosition) * OVERSCROLL_FACTOR);
       },
@@ -40,7 +27,7 @@ export function usePageSwipe(track: SwipeTrack, isEnabled: boolean): PanGesture 
         track.selectIndex(track.targetIndex.get() + step);
       },
     }),
-    [track, isEnabled, startPosition, width],
+    [track, isEnabled],
   );
   return useSwipeGesture(options);
 }

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { type SwipeTrack, usePager } from '@/src/context/PagerContext';
 import { clamp } from '@/src/lib/math';
@@ -15,24 +13,14 @@ const LAST_CARD_INDEX = RUN_TIMER_IDS.length - 1;
 /** Moves between the cards A and B, and passes any movement beyond them to the pages. */
 export function useRunCardSwipe(id: RunTimerId, cardTrack: SwipeTrack): PanGesture {
   const { pageTrack, pageSwipe } = usePager();
-  const { width } = useSafeAreaFrame();
-  const startPosition = useSharedValue(0);
 
   const options = useMemo<SwipeOptions>(
     () => ({
       testId: `run-swipe-${id}`,
       blockedSwipe: pageSwipe,
-      onTouchChange: (isTouched) => {
+      track: cardTrack,
+      onMove: (position) => {
         'worklet';
-        cardTrack.isTouched.set(isTouched);
-      },
-      onStart: () => {
-        'worklet';
-        startPosition.set(cardTrack.position.get());
-      },
-      onMove: (deltaX) => {
-        'worklet';
-        const position = startPosition.get() - deltaX / width;
         const cardPosition = clamp(position, 0, LAST_CARD_INDEX);
         cardTrack.position.set(cardPosition);
         pageTrack.position.set(RUN_PAGE_INDEX + (position - cardPosition));
@@ -45,7 +33,7 @@ export function useRunCardSwipe(id: RunTimerId, cardTrack: SwipeTrack): PanGestu
         pageTrack.selectIndex(pageTrack.targetIndex.get() + index - cardIndex);
       },
     }),
-    [id, cardTrack, pageTrack, pageSwipe, startPosition, width],
+    [id, cardTrack, pageTrack, pageSwipe],
   );
   return useSwipeGesture(options);
 }
