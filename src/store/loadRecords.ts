@@ -6,8 +6,10 @@ import {
   DEFAULT_RUN_TIMERS,
   DEFAULT_SETTINGS,
   type Records,
+  type RunTimer,
   type RunTimerId,
 } from '@/src/lib/records';
+import { RUN_SOURCES } from '@/src/lib/timerSource';
 import type { Storage } from '@/src/services/services';
 
 import { countdownSchema, createRunTimerSchema, settingsSchema } from './schemas';
@@ -81,22 +83,14 @@ export async function loadRecords(storage: Storage): Promise<LoadResult> {
     return fallback;
   }
 
+  function parseRunTimer(id: RunTimerId): RunTimer {
+    const stored = selectRunTimer(runTimers, id);
+    return parseRecord(RUN_SOURCES[id], stored, createRunTimerSchema(id), DEFAULT_RUN_TIMERS[id]);
+  }
+
   const records: Records = {
     settings: parseRecord('settings', settings, settingsSchema, DEFAULT_SETTINGS),
-    runTimers: {
-      A: parseRecord(
-        'runA',
-        selectRunTimer(runTimers, 'A'),
-        createRunTimerSchema('A'),
-        DEFAULT_RUN_TIMERS.A,
-      ),
-      B: parseRecord(
-        'runB',
-        selectRunTimer(runTimers, 'B'),
-        createRunTimerSchema('B'),
-        DEFAULT_RUN_TIMERS.B,
-      ),
-    },
+    runTimers: { A: parseRunTimer('A'), B: parseRunTimer('B') },
     countdown: parseRecord('countdown', countdown, countdownSchema, DEFAULT_COUNTDOWN),
   };
   return { records, lostRecordNames, invalidKeys: [...invalidKeys] };
