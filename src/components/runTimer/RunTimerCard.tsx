@@ -15,16 +15,9 @@ import { useOpenFullscreen } from '@/src/hooks/useAppNavigation';
 import { useRunCardSwipe } from '@/src/hooks/useRunCardSwipe';
 import { formatClockTime } from '@/src/lib/clockFormat';
 import { getStateName } from '@/src/lib/reading';
-import type { Records, RunTimerId } from '@/src/lib/records';
+import type { RunTimerId } from '@/src/lib/records';
 import { RUN_SOURCES } from '@/src/lib/timerSource';
 import { COLORS } from '@/src/theme/colors';
-
-function getFooterText({ runTimers, settings }: Records, id: RunTimerId): string {
-  const { startedAtEpochMs } = runTimers[id];
-  return startedAtEpochMs === null
-    ? `Swipe for ${runTimers[id === 'A' ? 'B' : 'A'].label}`
-    : `Running since ${formatClockTime(startedAtEpochMs, settings.clockFormat)}`;
-}
 
 export function RunTimerCard({
   id,
@@ -35,12 +28,17 @@ export function RunTimerCard({
 }): ReactElement {
   const source = RUN_SOURCES[id];
   const accent = useAccent();
-  const { label, state } = useAppState(({ runTimers }) => runTimers[id]);
+  const { label, state, startedAtEpochMs } = useAppState(({ runTimers }) => runTimers[id]);
   const stateName = useAppState((records) => getStateName(records, source));
-  const footerText = useAppState((records) => getFooterText(records, id));
+  const otherLabel = useAppState(({ runTimers }) => runTimers[id === 'A' ? 'B' : 'A'].label);
+  const clockFormat = useAppState(({ settings }) => settings.clockFormat);
   const swipe = useRunCardSwipe(id, cardTrack);
   const openFullscreen = useOpenFullscreen(source);
   const sources = useMemo(() => [source], [source]);
+  const footerText =
+    startedAtEpochMs === null
+      ? `Swipe for ${otherLabel}`
+      : `Running since ${formatClockTime(startedAtEpochMs, clockFormat)}`;
 
   return (
     <GestureDetector gesture={swipe}>
