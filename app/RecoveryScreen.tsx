@@ -9,7 +9,7 @@ import { Icon } from '@/src/components/common/Icon';
 import { FullTextScale } from '@/src/context/LayoutContext';
 import { useAccent } from '@/src/context/RuntimeContext';
 import { applyOpacity, COLORS } from '@/src/theme/colors';
-import { PAGE_MARGIN } from '@/src/theme/sizes';
+import { MAX_OVERLAY_WIDTH, PAGE_MARGIN } from '@/src/theme/sizes';
 
 /** Replaces the screens after a render error. The runtime is unaffected, so the timers go on. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -42,7 +42,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center' },
+  screen: { flex: 1, width: '100%', maxWidth: MAX_OVERLAY_WIDTH, alignSelf: 'center' },
   message: {
     flexGrow: 1,
     alignItems: 'center',

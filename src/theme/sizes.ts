@@ -1,6 +1,8 @@
 import type { Density } from '@/src/lib/layout';
 
 export const PAGE_MARGIN = 16;
+/** Sheets, toasts and the recovery screen are centred at this width in a wider window. */
+export const MAX_OVERLAY_WIDTH = 520;
 export const MIN_TOUCH_SIZE = 44;
 export const RADII = { small: 12, medium: 16, large: 20, sheet: 28 } as const;
 

@@ -13,9 +13,8 @@ import { FullTextScale } from '@/src/context/LayoutContext';
 import { useActions } from '@/src/context/RuntimeContext';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { COLORS } from '@/src/theme/colors';
-import { PAGE_MARGIN, RADII } from '@/src/theme/sizes';
+import { MAX_OVERLAY_WIDTH, PAGE_MARGIN, RADII } from '@/src/theme/sizes';
 
-const MAX_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: 240 };
 
 interface SheetProps {
@@ -74,7 +73,7 @@ export function Sheet({
         handleComponent={renderHandle}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_OVERLAY_WIDTH) / 2) }}
         onClose={() => actions.setOpenSheet(null)}
       >
         <BottomSheetScrollView

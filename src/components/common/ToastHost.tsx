@@ -8,7 +8,7 @@ import { useAccent, useActions, useAppState } from '@/src/context/RuntimeContext
 import type { Notice, UndoOffer } from '@/src/store/appStore';
 import type { RecordName } from '@/src/store/loadRecords';
 import { applyOpacity, COLORS } from '@/src/theme/colors';
-import { PAGE_MARGIN, RADII } from '@/src/theme/sizes';
+import { MAX_OVERLAY_WIDTH, PAGE_MARGIN, RADII } from '@/src/theme/sizes';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -118,7 +118,7 @@ function ToastCard({ icon, title, detail, canUndo }: ToastContent): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { width: '100%', maxWidth: 520, paddingHorizontal: PAGE_MARGIN },
+  row: { width: '100%', maxWidth: MAX_OVERLAY_WIDTH, paddingHorizontal: PAGE_MARGIN },
   card: {
     minHeight: 52,
     flexDirection: 'row',
